@@ -1,0 +1,1 @@
+export const getTotalCount = ({ free, busy, waiting }) => free + busy + waiting;
