@@ -1,0 +1,42 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { AppText } from "./AppText";
+import { Illustration } from "./Illustration";
+
+// Below this height, in font-scaled points, the illustration would push the action off screen.
+const MIN_ILLUSTRATED_HEIGHT = 620;
+
+/** An empty or error state, centred in the remaining space of a scroll view. */
+export function MessageView({ title, message, symbol, badgeIcon, action }) {
+  const { height, fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.container}>
+      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && (
+        <Illustration symbol={symbol} badgeIcon={badgeIcon} />
+      )}
+      <View style={styles.texts}>
+        <AppText role="heading" variant="dialogTitle" style={styles.text}>
+          {title}
+        </AppText>
+        {message && (
+          <AppText variant="secondary" color="secondaryText" style={styles.text}>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 20,
+    paddingHorizontal: 16,
+    paddingVertical: 24,
+  },
+  texts: { alignSelf: "stretch", gap: 6 },
+  text: { textAlign: "center" },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/common/AppText";
+import { ChipButton } from "@/components/common/ChipButton";
+import { ChipGroup } from "@/components/common/ChipGroup";
+import { CYCLE_PRESET_MINUTES } from "@/constants/machine";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { createTimer } from "@/utils/cycleTimer";
+
+const getCycleChanges = (minutes) => ({ status: "busy", ...createTimer(minutes, Date.now()) });
+
+/** `onSelect` receives the field changes that set Busy and start the chosen timer. */
+export function CyclePresets({ onSelect }) {
+  const { translate } = useLocalization();
+  const title = translate("timer.start");
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="control">
+        {title}
+      </AppText>
+      <ChipGroup>
+        {CYCLE_PRESET_MINUTES.map((minutes) => (
+          <ChipButton
+            key={minutes}
+            text={translate("timer.preset", { count: minutes })}
+            accessibilityHint={title}
+            onPress={() => onSelect(getCycleChanges(minutes))}
+          />
+        ))}
+      </ChipGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: 4 } });

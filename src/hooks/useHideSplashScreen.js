@@ -1,0 +1,8 @@
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { useEffect } from "react";
+
+export function useHideSplashScreen(isContentReady) {
+  useEffect(() => {
+    if (isContentReady) hideSplashScreen();
+  }, [isContentReady]);
+}
