@@ -3,14 +3,12 @@ import { DarkTheme, DefaultTheme as LightTheme } from "@react-navigation/native"
 // plugin of react-native-paper has no mapping for them.
 import { DefaultTheme as PaperTheme } from "react-native-paper";
 import { PALETTES } from "./palette";
-import { TEXT_VARIANTS } from "./typography";
 
 function createThemes(palette, navigationTheme) {
   return {
     paper: {
       ...PaperTheme,
       dark: navigationTheme.dark,
-      fonts: { ...PaperTheme.fonts, ...TEXT_VARIANTS },
       colors: { ...PaperTheme.colors, ...palette },
     },
     navigation: {

@@ -1,5 +1,4 @@
 import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from "expo-haptics";
-import noop from "lodash/noop";
 import { Platform } from "react-native";
 
 export function triggerHaptic() {
@@ -9,5 +8,5 @@ export function triggerHaptic() {
       ? performAndroidHapticsAsync(AndroidHaptics.Context_Click)
       : selectionAsync();
   // A phone without a haptic engine rejects; the write that caused the call has still succeeded.
-  feedback.catch(noop);
+  return feedback.catch(() => {});
 }

@@ -1,5 +1,5 @@
-import { Text } from "react-native-paper";
-import { MAX_FONT_SCALES } from "@/constants/typography";
+import { Text } from "react-native";
+import { MAX_FONT_SCALES, TEXT_VARIANTS } from "@/constants/typography";
 import { usePalette } from "@/hooks/usePalette";
 
 /** `variant` is a key of `TEXT_VARIANTS`, and `color` is a palette key. */
@@ -7,9 +7,8 @@ export function AppText({ variant = "body", color = "text", style, ...textProps 
   const palette = usePalette();
   return (
     <Text
-      variant={variant}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={[{ color: palette[color] }, style]}
+      style={[TEXT_VARIANTS[variant], { color: palette[color] }, style]}
       {...textProps}
     />
   );
