@@ -1,0 +1,13 @@
+import { readFileSync } from "node:fs";
+import { IconSet } from "@/constants/iconSet";
+
+const stylesheet = readFileSync(
+  require.resolve("@mdi/font/css/materialdesignicons.min.css"),
+  "utf8",
+);
+
+test.each(Object.entries(IconSet.glyphMap))("%s has the font's code point", (name, codePoint) => {
+  const rule = `.mdi-${name}::before{content:"\\${codePoint.toString(16).toUpperCase()}"}`;
+
+  expect(stylesheet.includes(rule)).toBe(true);
+});
