@@ -2,6 +2,7 @@ import { expect } from "@playwright/test";
 
 const SWIPE_STEP = 20;
 const SWIPE_STEP_COUNT = 8;
+const SWIPE_REST_MS = 200;
 
 export const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
@@ -45,6 +46,8 @@ export async function swipeLeft(page, locator) {
   for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
     await sendTouch("touchMove", [{ ...start, x: start.x - step * SWIPE_STEP }]);
   }
+  // Releasing a moving finger starts a fling, and Chromium would spend the next tap on ending it.
+  await page.waitForTimeout(SWIPE_REST_MS);
   await sendTouch("touchEnd", []);
 }
 

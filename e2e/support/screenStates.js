@@ -74,10 +74,12 @@ export const SCREEN_STATES = {
   "long-dialog": ["long-text", tapRow(LONG_LABEL), tapAction("delete")],
 };
 
+export const waitForTransitions = (page) => page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+
 export async function openScreenState(page, stateName, strings) {
   const [scenario, ...steps] = SCREEN_STATES[stateName];
   await openApp(page, scenario);
   for (const runStep of steps) await runStep(page, strings);
-  await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+  await waitForTransitions(page);
   await expect(page.getByText(strings.errors.render.title)).toBeHidden();
 }
