@@ -7,12 +7,15 @@ import { moveAccessibilityFocus } from "@/services/accessibilityFocus";
 import { openRepository } from "@/services/database";
 import { triggerHaptic } from "@/services/haptics";
 import { moveBrowserFocus } from "./browserFocus";
+import { preserveCoveredScreenLayout } from "./browserLayout";
 import { DevToast, showDevToast } from "./DevToast";
 import { createScenarioOpener } from "./scenarios";
 
 const isBrowser = Platform.OS === "web";
 const urlParameters = new URLSearchParams(isBrowser ? window.location.search : "");
 const scenarioName = urlParameters.get("scenario") ?? process.env.EXPO_PUBLIC_SCENARIO;
+
+if (isBrowser) preserveCoveredScreenLayout();
 
 const services = {
   openRepository: scenarioName ? createScenarioOpener(scenarioName, urlParameters) : openRepository,
