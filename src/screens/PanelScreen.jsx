@@ -12,7 +12,7 @@ import { usePanelSummary } from "@/hooks/queries/useMachineQueries";
 import { useHideSplashScreen } from "@/hooks/useHideSplashScreen";
 import { getTotalCount } from "@/utils/statusCounts";
 
-function PanelContent({ summary: { counts, spots, recentMachines }, onSearch }) {
+function PanelContent({ summary: { counts, spots, machines }, onSearch }) {
   const { translate } = useLocalization();
   const totalCount = getTotalCount(counts);
   const hasMachines = totalCount > 0;
@@ -29,7 +29,7 @@ function PanelContent({ summary: { counts, spots, recentMachines }, onSearch }) 
       />
       <StatusCounters counts={counts} onSelect={(status) => onSearch({ status })} />
       <SpotSection summaries={spots} onSelect={(spot) => onSearch({ spot })} />
-      {hasMachines ? <RecentSection machines={recentMachines} /> : <NoMachinesView />}
+      {hasMachines ? <RecentSection machines={machines} /> : <NoMachinesView />}
     </>
   );
 }

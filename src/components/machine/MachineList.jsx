@@ -1,5 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
 import { GUTTER } from "@/constants/spacing";
+
+// Points drawn beyond the viewport. Most visits never scroll, and would pay for those rows on
+// every keystroke and write.
+const RESTING_DRAW_DISTANCE = 20;
+const SCROLLING_DRAW_DISTANCE = 250;
+const LOAD_AHEAD_SCREENS = 0.7;
 
 const getMachineId = (machine) => machine.id;
 
@@ -12,6 +19,7 @@ const NO_POSITION_ANCHOR = { disabled: true };
  */
 export function MachineList({ ref, list, header, renderRow, bottomPadding = GUTTER }) {
   const { machines, totalCount } = list.page;
+  const [hasScrolled, setHasScrolled] = useState(false);
   return (
     <FlashList
       ref={ref}
@@ -22,7 +30,10 @@ export function MachineList({ ref, list, header, renderRow, bottomPadding = GUTT
         renderRow({ machine: item, isFirst: index === 0, isLast: index === totalCount - 1 })
       }
       ListHeaderComponent={header}
+      drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : RESTING_DRAW_DISTANCE}
+      onScroll={() => setHasScrolled(true)}
       onEndReached={list.loadMore}
+      onEndReachedThreshold={LOAD_AHEAD_SCREENS}
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useRepository } from "@/contexts/RepositoryContext";
+import { shareMachinesById } from "./machinePage";
 import { MACHINES_KEY } from "./queryClient";
 
 const RECENT_MACHINE_LIMIT = 5;
@@ -32,13 +33,14 @@ export function usePanelSummary() {
   return useQuery({
     queryKey: [MACHINES_KEY, "panel"],
     queryFn: async () => {
-      const [counts, spots, recentMachines] = await Promise.all([
+      const [counts, spots, machines] = await Promise.all([
         repository.countByStatus(),
         repository.listSpots({ limit: PANEL_SPOT_LIMIT }),
         repository.list({ order: "newest", limit: RECENT_MACHINE_LIMIT }),
       ]);
-      return { counts, spots, recentMachines };
+      return { counts, spots, machines };
     },
+    structuralSharing: shareMachinesById,
   });
 }
 
