@@ -1,10 +1,10 @@
 import { chromium, test } from "@playwright/test";
 
-/** Starts Chromium on the current test's on-disk profile, which outlives the process. */
-export async function launchPersistentPage() {
+/** Starts Chromium on an on-disk profile of the current test, which outlives the process. */
+export async function launchPersistentPage(profileName = "profile") {
   const testInfo = test.info();
   const { launchOptions, ...contextOptions } = testInfo.project.use;
-  const context = await chromium.launchPersistentContext(testInfo.outputPath("profile"), {
+  const context = await chromium.launchPersistentContext(testInfo.outputPath(profileName), {
     ...launchOptions,
     ...contextOptions,
   });
