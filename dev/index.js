@@ -6,8 +6,11 @@ import { App } from "@/App";
 import { moveAccessibilityFocus } from "@/services/accessibilityFocus";
 import { openRepository } from "@/services/database";
 import { triggerHaptic } from "@/services/haptics";
-import { moveBrowserFocus } from "./browserFocus";
-import { preserveCoveredScreenLayout } from "./browserLayout";
+import {
+  mapEscapeToBackButton,
+  moveBrowserFocus,
+  preserveCoveredScreenLayout,
+} from "./browserStandIns";
 import { DevToast, showDevToast } from "./DevToast";
 import { createScenarioOpener } from "./scenarios";
 
@@ -15,7 +18,10 @@ const isBrowser = Platform.OS === "web";
 const urlParameters = new URLSearchParams(isBrowser ? window.location.search : "");
 const scenarioName = urlParameters.get("scenario") ?? process.env.EXPO_PUBLIC_SCENARIO;
 
-if (isBrowser) preserveCoveredScreenLayout();
+if (isBrowser) {
+  mapEscapeToBackButton();
+  preserveCoveredScreenLayout();
+}
 
 const services = {
   openRepository: scenarioName ? createScenarioOpener(scenarioName, urlParameters) : openRepository,
