@@ -10,10 +10,8 @@ const TRANSPILED_PACKAGES = [
   "@mdi",
   "@shopify/flash-list",
   "make-plural",
-  "p-limit",
   "react-error-boundary",
   "uuid",
-  "yocto-queue",
 ];
 
 function createProject(platform, testMatch) {

@@ -2,6 +2,7 @@ export const FONT_FAMILIES = {
   regular: "Figtree_400Regular",
   semibold: "Figtree_600SemiBold",
   bold: "Figtree_700Bold",
+  icons: "MaterialDesignIcons",
 };
 
 const { regular, semibold, bold } = FONT_FAMILIES;

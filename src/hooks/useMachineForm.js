@@ -1,5 +1,4 @@
 import { useFormik } from "formik";
-import pick from "lodash/pick";
 import pickBy from "lodash/pickBy";
 import { useRef, useState } from "react";
 import { getNextLabel } from "@/utils/labelSequence";
@@ -7,6 +6,8 @@ import { getMachineErrors } from "@/validation/machineSchema";
 import { useCreateMachine, useUpdateMachine } from "./queries/useMachineMutations";
 
 const EMPTY_VALUES = { label: "", status: "free", spot: "", note: "" };
+
+const getFormValues = ({ label, status, spot, note }) => ({ label, status, spot, note });
 
 /** State and actions of the form that edits `machine`, or creates one if it is undefined. */
 export function useMachineForm(machine) {
@@ -19,7 +20,7 @@ export function useMachineForm(machine) {
   const pendingSubmissionRef = useRef(null);
 
   const formik = useFormik({
-    initialValues: machine ? pick(machine, Object.keys(EMPTY_VALUES)) : EMPTY_VALUES,
+    initialValues: getFormValues(machine ?? EMPTY_VALUES),
     validate: getMachineErrors,
     onSubmit: (values) => writeValues(values),
   });

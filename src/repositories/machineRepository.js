@@ -1,4 +1,4 @@
-import createLimiter from "p-limit";
+import AwaitLock from "await-lock";
 import { getColumnValues } from "./machineColumns";
 import { createMachineReads } from "./machineReads";
 import { createMachineRecord, getChangedFields } from "./machineRecord";
@@ -7,8 +7,13 @@ import { prepareDatabase } from "./prepareDatabase";
 function createMachineRepository(database) {
   const reads = createMachineReads(database);
   const listeners = new Set();
+  const writeLock = new AwaitLock();
+
   // expo-sqlite does not order overlapping calls, so writes run one at a time, in request order.
-  const enqueueWrite = createLimiter(1);
+  async function enqueueWrite(runTask) {
+    await writeLock.acquireAsync();
+    return runTask().finally(() => writeLock.release());
+  }
 
   async function runWrite(sql, parameters) {
     const { changes: changedRowCount } = await database.runAsync(sql, parameters);

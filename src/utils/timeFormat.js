@@ -1,5 +1,4 @@
-import { differenceInHours } from "date-fns/differenceInHours";
-import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
 
@@ -17,8 +16,8 @@ export function formatClockTime(timestamp, now, localization) {
 }
 
 export function formatRelativeTime(timestamp, now, { translate, dateLocale }) {
-  const minutes = differenceInMinutes(now, timestamp);
-  const hours = differenceInHours(now, timestamp);
+  const minutes = Math.floor((now - timestamp) / millisecondsInMinute);
+  const hours = Math.floor((now - timestamp) / millisecondsInHour);
   if (minutes < 1) return translate("time.justNow");
   if (hours < 1) return translate("time.minutesAgo", { count: minutes });
   if (hours < 24) return translate("time.hoursAgo", { count: hours });

@@ -1,11 +1,5 @@
-import createIconSet from "@expo/vector-icons/createIconSet";
-import iconFontFile from "@mdi/font/fonts/materialdesignicons-webfont.ttf";
-
-/**
- * Code points of the Material Design Icons in use, as listed in `@mdi/font`. The complete map of
- * `@expo/vector-icons/MaterialCommunityIcons` would add 7,000 unused names to the bundle.
- */
-const GLYPHS = {
+/** Code points of the icons in use, as listed in the stylesheet of `@mdi/font`. */
+export const ICON_GLYPHS = {
   "alert-circle-outline": 0xf05d6,
   "alert-outline": 0xf002a,
   autorenew: 0xf006a,
@@ -25,5 +19,3 @@ const GLYPHS = {
   "view-dashboard": 0xf056e,
   "washing-machine": 0xf072a,
 };
-
-export const IconSet = createIconSet(GLYPHS, "material-design-icons", iconFontFile);
