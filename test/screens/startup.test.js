@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { hide as hideSplashScreen } from "expo-splash-screen";
-import { openDetail, openTab, pressButton } from "../support/actions";
+import { openDetail, openStatusMenu, openTab, pressButton } from "../support/actions";
 import { loadSchemaFixture, UNUSABLE_FILES } from "../support/databaseFixtures";
 import { createFakeRepository } from "../support/fakeRepository";
-import { getButton, getRowLabels, queryButton } from "../support/queries";
+import { getButton, getOption, getRowLabels, queryButton } from "../support/queries";
 import { renderApp, renderAppOnFake, renderAppOnFile, renderAppWith } from "../support/renderApp";
 
 const EMPTY_STATE_TITLES = /No machines|list is empty|Nothing waiting/;
@@ -100,6 +100,17 @@ describe("failed read", () => {
     await openDetail("W1");
 
     expect(screen.getByText("Couldn't load your machines")).toBeVisible();
+  });
+
+  test("the status menu shows the error, and its Retry shows the statuses", async () => {
+    const { failures } = await renderAppOnFake([{ label: "W1" }]);
+    failures.read = true;
+    await openStatusMenu("W1");
+    failures.read = false;
+
+    await pressButton("Retry");
+
+    expect(getOption("Free")).toBeChecked();
   });
 
   test("a list shows the error instead of rows that a write has outdated", async () => {

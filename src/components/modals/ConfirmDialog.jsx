@@ -1,7 +1,8 @@
 import { Portal } from "@gorhom/portal";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Modal } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppIcon } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
@@ -10,6 +11,9 @@ import { RADII } from "@/constants/spacing";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useModalFocus } from "@/hooks/useModalFocus";
 import { usePalette } from "@/hooks/usePalette";
+
+const MAX_WIDTH = 330;
+const SCREEN_MARGIN = 20;
 
 /** Asks before a destructive action. Android Back and a tap outside call `onCancel`. */
 export function ConfirmDialog({
@@ -26,6 +30,13 @@ export function ConfirmDialog({
   const { translate } = useLocalization();
   const titleProps = useModalFocus(isOpen);
   const animation = { scale: useReducedMotion() ? 0 : 1 };
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  // In points, because on iOS Paper applies `width` and `maxWidth` to different views.
+  const size = {
+    width: Math.min(MAX_WIDTH, width - 2 * SCREEN_MARGIN),
+    maxHeight: height - insets.top - insets.bottom - 2 * SCREEN_MARGIN,
+  };
   return (
     <Portal>
       <Modal
@@ -34,7 +45,7 @@ export function ConfirmDialog({
         overlayAccessibilityLabel={translate("actions.close")}
         theme={{ animation }}
         style={styles.wrapper}
-        contentContainerStyle={[styles.dialog, { backgroundColor: palette.surface }]}
+        contentContainerStyle={[styles.dialog, size, { backgroundColor: palette.surface }]}
       >
         <View role="alertdialog" aria-modal aria-label={title} style={styles.body}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -59,8 +70,8 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  wrapper: { alignItems: "center", padding: 20 },
-  dialog: { width: "100%", maxWidth: 330, maxHeight: "100%", borderRadius: RADII.overlay },
+  wrapper: { alignItems: "center" },
+  dialog: { borderRadius: RADII.overlay },
   body: { flexShrink: 1 },
   content: { padding: 20, paddingTop: 24 },
   iconCircle: {

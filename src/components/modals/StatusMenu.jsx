@@ -1,5 +1,6 @@
 import { Portal } from "@gorhom/portal";
 import { useRef } from "react";
+import { ReadErrorView } from "@/components/common/ReadErrorView";
 import { MachineIdentity } from "@/components/machine/MachineIdentity";
 import { CyclePresets } from "@/components/status/CyclePresets";
 import { StatusSwitch } from "@/components/status/StatusSwitch";
@@ -8,10 +9,10 @@ import { useUpdateMachine } from "@/hooks/queries/useMachineMutations";
 import { useModalFocus } from "@/hooks/useModalFocus";
 import { ModalSheet } from "./ModalSheet";
 
-export function StatusMenu({ machine, onClosed }) {
+export function StatusMenu({ machine, hasReadError, onClosed }) {
   const { translate } = useLocalization();
   const updateMachine = useUpdateMachine(machine);
-  const titleProps = useModalFocus(true);
+  const titleProps = { variant: "dialogTitle", ...useModalFocus(true) };
   const sheetRef = useRef(null);
 
   function applyChanges(changes) {
@@ -22,9 +23,15 @@ export function StatusMenu({ machine, onClosed }) {
   return (
     <Portal>
       <ModalSheet sheetRef={sheetRef} label={translate("actions.changeStatus")} onClosed={onClosed}>
-        <MachineIdentity machine={machine} titleProps={{ variant: "dialogTitle", ...titleProps }} />
-        <StatusSwitch value={machine.status} onSelect={(status) => applyChanges({ status })} />
-        <CyclePresets onSelect={applyChanges} />
+        {hasReadError ? (
+          <ReadErrorView />
+        ) : (
+          <>
+            <MachineIdentity machine={machine} titleProps={titleProps} />
+            <StatusSwitch value={machine.status} onSelect={(status) => applyChanges({ status })} />
+            <CyclePresets onSelect={applyChanges} />
+          </>
+        )}
       </ModalSheet>
     </Portal>
   );

@@ -6,12 +6,17 @@ import { StatusMenu } from "./StatusMenu";
 /** Hosts the one status menu that all rows share. */
 export function StatusMenuProvider({ children }) {
   const [machineId, setMachineId] = useState(null);
-  const { data: machine } = useMachine(machineId);
+  const { data: machine, isError } = useMachine(machineId);
   return (
     <StatusMenuContext value={setMachineId}>
       {children}
-      {machine && (
-        <StatusMenu key={machine.id} machine={machine} onClosed={() => setMachineId(null)} />
+      {(machine || isError) && (
+        <StatusMenu
+          key={machineId}
+          machine={machine}
+          hasReadError={isError}
+          onClosed={() => setMachineId(null)}
+        />
       )}
     </StatusMenuContext>
   );
