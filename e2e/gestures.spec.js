@@ -107,3 +107,24 @@ test("a changed filter scrolls the results to the top", async ({ page }) => {
 
   await expect(page.getByText("333 machines", { exact: true })).toBeInViewport();
 });
+
+test("tapping the current tab scrolls to the top", async ({ page }) => {
+  await openMachines(page, "large");
+  await getList(page).evaluate((element) => (element.scrollTop = 900));
+  await expect(page.getByRole("heading", { name: "Machines" })).not.toBeInViewport();
+
+  await getTab(page, "Machines").tap();
+
+  await expect(page.getByRole("heading", { name: "Machines" })).toBeInViewport();
+});
+
+test("no timer button appears where a cycle preset was tapped", async ({ page }) => {
+  await openApp(page, "sample");
+  await getRow(page, "Dryer 1").tap();
+  const presetBox = await getButton(page, "60 min").boundingBox();
+
+  await getButton(page, "60 min").tap();
+
+  const clearBox = await getButton(page, "Clear timer").boundingBox();
+  expect(clearBox.y).toBeGreaterThanOrEqual(presetBox.y + presetBox.height);
+});

@@ -29,6 +29,7 @@ function scaleTextElements({ fontScale, maxScaleByFontSize }) {
 export async function emulateFontScale(page, fontScale) {
   await page.route("**/index-*.js", async (route) => {
     const source = await (await route.fetch()).text();
+    if (!source.includes("fontScale:1,")) throw new Error("The bundle has no fontScale to replace");
     const body = source.replaceAll("fontScale:1,", `fontScale:${fontScale},`);
     await route.fulfill({ body, contentType: "text/javascript; charset=utf-8" });
   });

@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 
 const SWIPE_STEP = 20;
 const SWIPE_STEP_COUNT = 8;
-const SWIPE_REST_MS = 200;
+const RELEASE_DELAY_MS = 200;
 
 export const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
@@ -47,7 +47,7 @@ export async function swipeLeft(page, locator) {
     await sendTouch("touchMove", [{ ...start, x: start.x - step * SWIPE_STEP }]);
   }
   // Releasing a moving finger starts a fling, and Chromium would spend the next tap on ending it.
-  await page.waitForTimeout(SWIPE_REST_MS);
+  await page.waitForTimeout(RELEASE_DELAY_MS);
   await sendTouch("touchEnd", []);
 }
 

@@ -18,7 +18,7 @@ const LONG_LABEL = "Hochleistungswaschmaschinentrommelnumme0";
 const openTab = (name) => (page, strings) => getTab(page, strings.tabs[name]).tap();
 const tapRow = (label) => (page) => getRow(page, label).tap();
 const openMenu = (label) => (page) => getStatusChip(page, label).tap();
-const search = (text) => (page) => page.getByRole("searchbox").fill(text);
+const fillSearchField = (text) => (page) => page.getByRole("searchbox").fill(text);
 const tapAction = (name) => (page, strings) => getButton(page, strings.actions[name]).tap();
 const fillField = (name, text) => (page, strings) =>
   getField(page, strings.fields[name]).fill(text);
@@ -35,19 +35,24 @@ export const SCREEN_STATES = {
     (page) => swipeLeft(page, getRow(page, "Dryer 2")),
   ],
   queue: ["sample", openTab("queue")],
-  search: ["sample", openTab("search"), search("coin")],
+  search: ["sample", openTab("search"), fillSearchField("coin")],
   "search-spot": ["sample", tapRow("3rd floor")],
   "search-no-match": [
     "sample",
     openTab("search"),
     (page, strings) => getOption(page, strings.status.waiting).tap(),
-    search("attic"),
+    fillSearchField("attic"),
   ],
   "status-menu": ["sample", openMenu("Dryer 1")],
   detail: ["sample", tapRow("Dryer 1")],
   "detail-timer-running": ["sample", tapRow("Washer 2")],
-  "detail-timer-finished": ["sample", openTab("search"), search("dryer 4"), tapRow("Dryer 4")],
-  "detail-stale": ["sample", openTab("search"), search("washer 10"), tapRow("Washer 10")],
+  "detail-timer-finished": [
+    "sample",
+    openTab("search"),
+    fillSearchField("dryer 4"),
+    tapRow("Dryer 4"),
+  ],
+  "detail-stale": ["sample", openTab("search"), fillSearchField("washer 10"), tapRow("Washer 10")],
   "delete-dialog": ["sample", tapRow("Washer 2"), tapAction("delete")],
   form: ["sample", openForm],
   "form-edit": ["sample", tapRow("Washer 2"), tapAction("edit")],
@@ -67,7 +72,7 @@ export const SCREEN_STATES = {
   "empty-queue": [null, openTab("queue")],
   "empty-search": [null, openTab("search")],
   "long-panel": ["long-text"],
-  "long-search": ["long-text", openTab("search"), search("nentrommel")],
+  "long-search": ["long-text", openTab("search"), fillSearchField("nentrommel")],
   "long-queue": ["long-text", openTab("queue")],
   "long-menu": ["long-text", openMenu(LONG_LABEL)],
   "long-detail": ["long-text", tapRow(LONG_LABEL)],

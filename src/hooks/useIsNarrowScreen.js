@@ -1,5 +1,9 @@
 import { useWindowDimensions } from "react-native";
 
-const MIN_REGULAR_WIDTH = 375;
+// In font-scaled points.
+const MIN_REGULAR_WIDTH = 360;
 
-export const useIsNarrowScreen = () => useWindowDimensions().width < MIN_REGULAR_WIDTH;
+export function useIsNarrowScreen() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_WIDTH;
+}

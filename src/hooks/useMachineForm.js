@@ -15,9 +15,8 @@ export function useMachineForm(machine) {
   const updateMachine = useUpdateMachine(machine);
   const [isComplete, setIsComplete] = useState(false);
   const [lastSavedLabel, setLastSavedLabel] = useState(null);
-  // The success handler of the submission in progress. A ref, because Formik's `isSubmitting`
-  // changes one render too late to reject the second of two fast taps.
-  const pendingSubmissionRef = useRef(null);
+  // Formik's `isSubmitting` changes one render too late to reject the second of two fast taps.
+  const isSubmittingRef = useRef(false);
 
   const formik = useFormik({
     initialValues: getFormValues(machine ?? EMPTY_VALUES),
@@ -25,21 +24,24 @@ export function useMachineForm(machine) {
     onSubmit: (values) => writeValues(values),
   });
 
+  /** Resolves to the `{ data, error }` of the write. */
   function writeValues(values) {
     // Sending only the edited fields keeps a concurrent change to another field.
     const editedValues = pickBy(values, (value, name) => value !== formik.initialValues[name]);
     return new Promise((resolve) => {
-      const callbacks = { onSuccess: pendingSubmissionRef.current, onSettled: resolve };
+      const callbacks = { onSettled: (data, error) => resolve({ data, error }) };
       if (machine) updateMachine(editedValues, callbacks);
       else createMachine(values, callbacks);
     });
   }
 
   async function submitForm(onSuccess) {
-    if (pendingSubmissionRef.current || isComplete) return;
-    pendingSubmissionRef.current = onSuccess;
-    await formik.submitForm();
-    pendingSubmissionRef.current = null;
+    if (isSubmittingRef.current || isComplete) return;
+    isSubmittingRef.current = true;
+    // Formik resolves to undefined when validation rejects the values.
+    const result = await formik.submitForm();
+    if (result && !result.error) onSuccess(result.data);
+    isSubmittingRef.current = false;
   }
 
   function startNextMachine({ label, spot }) {

@@ -68,7 +68,11 @@ export function TabBar({ state, navigation, insets }) {
             name={name}
             isSelected={index === state.index}
             waitingCount={name === "Queue" && isSuccess ? waitingCount : 0}
-            onPress={() => navigation.navigate(name, params)}
+            onPress={() => {
+              // `useScrollToTop` listens for this event.
+              navigation.emit({ type: "tabPress", target: key });
+              navigation.navigate(name, params);
+            }}
           />
         ))}
       </View>

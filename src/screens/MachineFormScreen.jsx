@@ -29,8 +29,9 @@ export function MachineFormScreen({ navigation, route }) {
     if (form.isComplete) navigation.goBack();
   }, [form.isComplete, navigation]);
 
-  // The label field can be scrolled out of view when a save is rejected because it is empty.
-  const isLabelMissing = form.errors.label?.code === "required";
+  // After a save attempt, a missing label takes the focus, which also scrolls it into view.
+  const hasEmptyProposal = form.lastSavedLabel !== null && form.values.label === "";
+  const isLabelMissing = hasEmptyProposal || form.errors.label?.code === "required";
   useEffect(() => {
     if (isLabelMissing) labelRef.current.focus();
   }, [isLabelMissing, form.submitCount]);

@@ -1,3 +1,5 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { useRef } from "react";
 import { ReadErrorView } from "@/components/common/ReadErrorView";
 import { ScreenFrame } from "@/components/common/ScreenFrame";
 import { ScreenHeader } from "@/components/common/ScreenHeader";
@@ -36,12 +38,14 @@ function PanelContent({ summary: { counts, spots, machines }, onSearch }) {
 
 export function PanelScreen({ navigation }) {
   const { data: summary, isPending, isError, isSuccess } = usePanelSummary();
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
   useHideSplashScreen(!isPending);
   // `navigate` replaces the params, which clears every other filter of Search.
   const openSearch = (filter) => navigation.navigate("Search", filter);
   return (
     <ScreenFrame>
-      <ScrollBody>
+      <ScrollBody ref={scrollRef}>
         {isError && <ReadErrorView />}
         {isSuccess && <PanelContent summary={summary} onSearch={openSearch} />}
       </ScrollBody>

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
 import { useDebounce } from "use-debounce";
 import { ScreenFrame } from "@/components/common/ScreenFrame";
 import { ScreenHeader } from "@/components/common/ScreenHeader";
@@ -10,6 +10,7 @@ import { SearchOutcome } from "@/components/search/SearchOutcome";
 import { GUTTER } from "@/constants/spacing";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useMachineList } from "@/hooks/queries/useMachineList";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { findStatusByName } from "@/utils/statusName";
 
 const DEBOUNCE_MS = 150;
@@ -31,11 +32,14 @@ export function SearchScreen({ navigation, route }) {
     order: "newest",
   });
 
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const hasRoomForTitle = !(useIsShortScreen() && isKeyboardVisible);
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <ScreenFrame>
         <View style={styles.controls}>
-          <ScreenHeader title={translate("tabs.search")} />
+          {hasRoomForTitle && <ScreenHeader title={translate("tabs.search")} />}
           <SearchField
             value={text}
             onChangeText={(value) => navigation.setParams({ text: value })}

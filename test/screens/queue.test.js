@@ -1,5 +1,12 @@
-import { screen } from "@testing-library/react-native";
-import { fillField, openEditForm, openTab, pressButton } from "../support/actions";
+import { fireEvent, screen } from "@testing-library/react-native";
+import {
+  advanceTime,
+  fillField,
+  openEditForm,
+  openTab,
+  performAction,
+  pressButton,
+} from "../support/actions";
 import { getButton } from "../support/queries";
 import { renderApp } from "../support/renderApp";
 
@@ -45,6 +52,17 @@ test("Mark Busy makes the machine Busy and removes its card", async () => {
 
   expect(screen.getByText("Nothing waiting.")).toBeVisible();
   expect(await repository.count({ status: "busy" })).toBe(1);
+});
+
+test("a double tap marks only the first machine", async () => {
+  const { repository } = await renderQueue([WAITING, { ...WAITING, label: "W2" }]);
+  const pressFirstButton = () => fireEvent.press(screen.getAllByText("Mark Free")[0]);
+
+  pressFirstButton();
+  await advanceTime(180);
+  await performAction(pressFirstButton);
+
+  expect(await repository.count({ status: "waiting" })).toBe(1);
 });
 
 test("editing the note restarts the wait", async () => {

@@ -63,6 +63,14 @@ test.each([
   expect(getRowLabels()).toEqual(expected);
 });
 
+test("highlights the status that the query names", async () => {
+  await renderApp(SEEDS);
+
+  await searchFor("busy");
+
+  expect(getHighlights()).toEqual(["Busy"]);
+});
+
 test("shows an excerpt around a match at character 200 of a note", async () => {
   await renderApp([{ label: "Washer", note: `${"word ".repeat(40)}coin slot` }]);
 

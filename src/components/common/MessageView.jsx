@@ -1,18 +1,15 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { AppText } from "./AppText";
 import { Illustration } from "./Illustration";
 
-// Below this height, in font-scaled points, the illustration would push the action off screen.
-const MIN_ILLUSTRATED_HEIGHT = 620;
-
 /** An empty or error state, centred in the remaining space of a scroll view. */
 export function MessageView({ title, message, symbol, badgeIcon, action }) {
-  const { height, fontScale } = useWindowDimensions();
+  // On a short screen the illustration would push the action out of view.
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.container}>
-      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && (
-        <Illustration symbol={symbol} badgeIcon={badgeIcon} />
-      )}
+      {!isShortScreen && <Illustration symbol={symbol} badgeIcon={badgeIcon} />}
       <View style={styles.texts}>
         <AppText role="heading" variant="dialogTitle" style={styles.text}>
           {title}

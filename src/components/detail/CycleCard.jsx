@@ -1,5 +1,4 @@
 import { StyleSheet } from "react-native";
-import { AppText } from "@/components/common/AppText";
 import { SurfaceCard } from "@/components/common/SurfaceCard";
 import { CyclePresets } from "@/components/status/CyclePresets";
 import { GUTTER } from "@/constants/spacing";
@@ -13,15 +12,10 @@ export function CycleCard({ machine, onChange }) {
   const isStale = useClockValue((now) => isStaleBusy(machine, now));
   return (
     <SurfaceCard style={styles.card}>
-      {isStale && (
-        <AppText variant="dialogTitle" color="waiting">
-          {translate("timer.stale")}
-        </AppText>
-      )}
       {hasTimer(machine) ? (
         <TimerControls machine={machine} onChange={onChange} />
       ) : (
-        <CyclePresets onSelect={onChange} />
+        <CyclePresets warning={isStale && translate("timer.stale")} onSelect={onChange} />
       )}
     </SurfaceCard>
   );

@@ -2,7 +2,6 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { ChipButton } from "@/components/common/ChipButton";
 import { ChipGroup } from "@/components/common/ChipGroup";
-import { SplitLine } from "@/components/common/SplitLine";
 import { TIMER_STEP_MINUTES } from "@/constants/machine";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -34,14 +33,9 @@ export function TimerControls({ machine, onChange }) {
 
   return (
     <>
-      <SplitLine>
-        <AppText variant="dialogTitle" color="busy">
-          {cycleState}
-        </AppText>
-        <AppText variant="secondary" color="secondaryText">
-          {finishTime}
-        </AppText>
-      </SplitLine>
+      <AppText variant="dialogTitle" color="busy">
+        {cycleState}
+      </AppText>
       <View
         accessible
         role="progressbar"
@@ -53,6 +47,10 @@ export function TimerControls({ machine, onChange }) {
       >
         <View style={[styles.fill, { width: `${percent}%`, backgroundColor: palette.busy }]} />
       </View>
+      {/* This line also keeps the buttons below the presets, out of reach of a double tap. */}
+      <AppText variant="secondary" color="secondaryText">
+        {finishTime}
+      </AppText>
       <ChipGroup>
         <ChipButton
           text={translate("timer.decrease", { count: TIMER_STEP_MINUTES })}

@@ -3,15 +3,15 @@ import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
 import { GUTTER } from "@/constants/spacing";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { useIsLargeText } from "@/hooks/useIsLargeText";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { SavedNotice } from "./SavedNotice";
 
 export function FormHeader({ title, lastSavedLabel, isSaveBlocked, onCancel, onSave }) {
   const { translate } = useLocalization();
-  const isLargeText = useIsLargeText();
+  const isStacked = useIsNarrowScreen();
   // The notice replaces the title, so that "Save and add another" stays under the finger.
   const heading = (
-    <View style={[styles.heading, isLargeText ? styles.ownLine : styles.inline]}>
+    <View style={[styles.heading, isStacked ? styles.ownLine : styles.inline]}>
       {lastSavedLabel === null ? (
         <AppText role="heading" variant="rowTitle" style={styles.title}>
           {title}
@@ -29,9 +29,9 @@ export function FormHeader({ title, lastSavedLabel, isSaveBlocked, onCancel, onS
         onPress={onCancel}
         style={styles.cancel}
       />
-      {!isLargeText && heading}
+      {!isStacked && heading}
       <ActionButton label={translate("actions.save")} disabled={isSaveBlocked} onPress={onSave} />
-      {isLargeText && heading}
+      {isStacked && heading}
     </View>
   );
 }
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   cancel: { paddingHorizontal: 2 },
-  heading: { alignItems: "center" },
+  heading: { minHeight: 36, alignItems: "center", justifyContent: "center" },
   inline: { flex: 1 },
   ownLine: { width: "100%" },
   title: { textAlign: "center" },

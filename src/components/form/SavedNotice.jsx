@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: RADII.card,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 });

@@ -4,8 +4,14 @@ import { MIN_TOUCH_SIZE, RADII } from "@/constants/spacing";
 import { TEXT_VARIANTS } from "@/constants/typography";
 import { usePalette } from "@/hooks/usePalette";
 
-/** `outlineColor` is the palette key of the border while the input is valid and not focused. */
-export function OutlinedInput({ label, hasError, outlineColor = "outline", style, ...inputProps }) {
+/** `idleBorderColor` is the palette key of the border while valid and not focused. */
+export function OutlinedInput({
+  label,
+  hasError,
+  idleBorderColor = "outline",
+  style,
+  ...inputProps
+}) {
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   const activeColor = hasError ? palette.error : palette.primary;
@@ -13,7 +19,7 @@ export function OutlinedInput({ label, hasError, outlineColor = "outline", style
   const colors = {
     color: palette.text,
     backgroundColor: palette.surface,
-    borderColor: isActive ? activeColor : palette[outlineColor],
+    borderColor: isActive ? activeColor : palette[idleBorderColor],
     // An outline thickens the border without moving the text.
     outlineColor: activeColor,
     outlineWidth: isActive ? 1 : 0,

@@ -10,7 +10,7 @@ import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { usePalette } from "@/hooks/usePalette";
 import { MachineRowIcon } from "./MachineRowIcon";
 import { NoteExcerpt } from "./NoteExcerpt";
-import { RelativeTimeLabel, RowAccessibilityLabel, SpotAndCycleLabel } from "./RowTimeLabels";
+import { RelativeTimeLabel, AccessibleRowButton, SpotAndCycleLabel } from "./RowClockParts";
 
 const ROW_PADDING = 12;
 const ICON_GAP = 12;
@@ -21,6 +21,7 @@ export const ROW_TEXT_INSET = ROW_PADDING + ROW_ICON_SIZE + ICON_GAP;
 export function MachineRow({
   machine,
   query = "",
+  matchedStatus,
   showsNote,
   showsUpdateTime,
   ignoresPress,
@@ -39,7 +40,7 @@ export function MachineRow({
     delete: onDelete,
   };
   const accessibilityActions = [
-    { name: "activate" },
+    { name: "activate", label: translate("actions.open") },
     { name: "changeStatus", label: translate("actions.changeStatus") },
     ...(onDelete ? [{ name: "delete", label: translate("actions.delete") }] : []),
   ];
@@ -58,10 +59,11 @@ export function MachineRow({
         { backgroundColor: pressed ? palette.surfaceVariant : palette.surface },
       ]}
     >
-      <RowAccessibilityLabel
+      <AccessibleRowButton
         machine={machine}
         accessibilityHint={hasNote ? machine.note : undefined}
         accessibilityActions={accessibilityActions}
+        onAccessibilityTap={actionHandlers.activate}
         onAccessibilityAction={(event) => actionHandlers[event.nativeEvent.actionName]()}
         style={[styles.summary, !isLargeText && styles.fill]}
       >
@@ -73,9 +75,10 @@ export function MachineRow({
           <SpotAndCycleLabel machine={machine} query={query} />
           {hasNote && <NoteExcerpt note={machine.note} query={query} />}
         </View>
-      </RowAccessibilityLabel>
+      </AccessibleRowButton>
       <View style={isLargeText ? styles.stackedTrailing : styles.trailing}>
         <StatusChip
+          isMatch={machine.status === matchedStatus}
           machine={machine}
           onPress={ignoresPress ? undefined : actionHandlers.changeStatus}
         />

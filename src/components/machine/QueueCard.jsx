@@ -18,7 +18,7 @@ import { MachineIdentity } from "./MachineIdentity";
 
 const TARGET_STATUSES = ["free", "busy"];
 
-function QueueCardHeader({ machine }) {
+function QueueCardHeader({ machine, guardTap }) {
   const navigation = useNavigation();
   const localization = useLocalization();
   const isLargeText = useIsLargeText();
@@ -29,7 +29,7 @@ function QueueCardHeader({ machine }) {
   return (
     <Touchable
       label={description.join(", ")}
-      onPress={() => navigation.navigate("MachineDetail", { id: machine.id })}
+      onPress={() => guardTap(() => navigation.navigate("MachineDetail", { id: machine.id }))}
       style={[styles.header, !isLargeText && styles.inlineHeader]}
     >
       <MachineIdentity machine={machine} style={!isLargeText && styles.fill} />
@@ -45,13 +45,14 @@ function QueueCardHeader({ machine }) {
   );
 }
 
-export const QueueCard = memo(function QueueCard({ machine }) {
+/** `guardTap` is the result of `useDoubleTapGuard`, shared by all cards of the list. */
+export const QueueCard = memo(function QueueCard({ machine, guardTap }) {
   const palette = usePalette();
   const { translate } = useLocalization();
   const updateMachine = useUpdateMachine(machine);
   return (
     <SurfaceCard style={styles.card}>
-      <QueueCardHeader machine={machine} />
+      <QueueCardHeader machine={machine} guardTap={guardTap} />
       {machine.note !== "" && (
         <View style={[styles.note, { backgroundColor: palette.background }]}>
           <AppText>{machine.note}</AppText>
@@ -66,7 +67,7 @@ export const QueueCard = memo(function QueueCard({ machine }) {
             icon={STATUS_ICONS[status]}
             variant="tonal"
             accent={status}
-            onPress={() => updateMachine({ status })}
+            onPress={() => guardTap(() => updateMachine({ status }))}
           />
         ))}
       </ButtonRow>

@@ -44,10 +44,16 @@ export const SwipeableMachineRow = memo(function SwipeableMachineRow({
   const swipeableRef = useRef(null);
   const [isSwiped, setIsSwiped] = useRecyclingState(false, [machine.id]);
 
-  // FlashList reuses this instance for other machines, and the swipeable would stay open.
+  // When FlashList reuses this instance for another machine, the swipeable would stay open.
+  // `reset` skips the animation, and only `close` disables the gesture that swallows taps.
   useEffect(() => {
-    swipeableRef.current.reset();
-  }, [machine.id]);
+    if (!isSwiped) return;
+    const swipeable = swipeableRef.current;
+    return () => {
+      swipeable.reset();
+      swipeable.close();
+    };
+  }, [isSwiped]);
 
   const longPress = Gesture.LongPress()
     .withTestId(`long-press-${machine.id}`)

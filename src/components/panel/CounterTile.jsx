@@ -51,7 +51,12 @@ export function CounterTile({ status, count, maxCount, isWide, onPress }) {
         <AppIcon name={STATUS_ICONS[status]} size={hasCornerIcon ? 18 : 14} color={status} />
       </View>
       <View style={styles.count}>
-        <AppText variant={getCountVariant(maxCount)} color={status}>
+        <AppText
+          variant={getCountVariant(maxCount)}
+          color={status}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {count}
         </AppText>
       </View>

@@ -17,7 +17,7 @@ export function SearchField({ value, onChangeText }) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        outlineColor="divider"
+        idleBorderColor="divider"
         style={styles.text}
       />
       <AppIcon name="magnify" size={22} style={styles.searchIcon} />

@@ -39,7 +39,7 @@ export function SpotAndCycleLabel({ machine, query }) {
 }
 
 /** Groups its children into one screen reader button that describes `machine`. */
-export function RowAccessibilityLabel({ machine, ...viewProps }) {
+export function AccessibleRowButton({ machine, ...viewProps }) {
   const localization = useLocalization();
   const description = useClockValue((now) => formatRowDescription(machine, now, localization));
   return <View accessible role="button" aria-label={description} {...viewProps} />;
