@@ -118,13 +118,16 @@ test("tapping the current tab scrolls to the top", async ({ page }) => {
   await expect(page.getByRole("heading", { name: "Machines" })).toBeInViewport();
 });
 
-test("no timer button appears where a cycle preset was tapped", async ({ page }) => {
-  await openApp(page, "sample");
-  await getRow(page, "Dryer 1").tap();
-  const presetBox = await getButton(page, "60 min").boundingBox();
+for (const width of [320, 360, 390]) {
+  test(`at ${width} points, no timer button appears where a preset was`, async ({ page }) => {
+    await page.setViewportSize({ width, height: 844 });
+    await openApp(page, "sample");
+    await getRow(page, "Dryer 1").tap();
+    const lastPresetBox = await getButton(page, "90 min").boundingBox();
 
-  await getButton(page, "60 min").tap();
+    await getButton(page, "90 min").tap();
 
-  const clearBox = await getButton(page, "Clear timer").boundingBox();
-  expect(clearBox.y).toBeGreaterThanOrEqual(presetBox.y + presetBox.height);
-});
+    const firstButtonBox = await getButton(page, "− 5 min").boundingBox();
+    expect(firstButtonBox.y).toBeGreaterThanOrEqual(lastPresetBox.y + lastPresetBox.height);
+  });
+}

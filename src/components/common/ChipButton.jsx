@@ -5,13 +5,25 @@ import { AppIcon } from "./AppIcon";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
 
-export function ChipButton({ text, label = text, isSelected, trailingIcon, ...touchableProps }) {
+/** Chips that are `isStretched` share one line of their group equally instead of wrapping. */
+export function ChipButton({
+  text,
+  label = text,
+  isSelected,
+  isStretched,
+  trailingIcon,
+  ...touchableProps
+}) {
   const palette = usePalette();
   const backgroundColor = isSelected ? palette.primary : palette.surfaceVariant;
   const color = isSelected ? "onFilled" : "text";
   return (
-    <Touchable label={label} style={styles.target} {...touchableProps}>
-      <View style={[styles.pill, { backgroundColor }]}>
+    <Touchable
+      label={label}
+      style={[styles.target, isStretched && styles.stretchedTarget]}
+      {...touchableProps}
+    >
+      <View style={[styles.pill, isStretched && styles.stretchedPill, { backgroundColor }]}>
         <AppText variant="secondaryStrong" color={color} style={styles.text}>
           {text}
         </AppText>
@@ -33,5 +45,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: RADII.overlay,
   },
-  text: { flexShrink: 1, minWidth: 0 },
+  stretchedTarget: { flex: 1 },
+  stretchedPill: { paddingHorizontal: 2 },
+  text: { flexShrink: 1, minWidth: 0, textAlign: "center" },
 });

@@ -5,6 +5,7 @@ import { ChipGroup } from "@/components/common/ChipGroup";
 import { SplitLine } from "@/components/common/SplitLine";
 import { CYCLE_PRESET_MINUTES } from "@/constants/machine";
 import { useLocalization } from "@/contexts/LocalizationContext";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { createTimer } from "@/utils/cycleTimer";
 
 const getCycleChanges = (minutes) => ({ status: "busy", ...createTimer(minutes, Date.now()) });
@@ -12,6 +13,7 @@ const getCycleChanges = (minutes) => ({ status: "busy", ...createTimer(minutes, 
 /** `onSelect` receives the field changes that set Busy and start the chosen timer. */
 export function CyclePresets({ warning, onSelect }) {
   const { translate } = useLocalization();
+  const isLargeText = useIsLargeText();
   const title = translate("timer.start");
   return (
     <View style={styles.section}>
@@ -31,6 +33,7 @@ export function CyclePresets({ warning, onSelect }) {
             key={minutes}
             text={translate("timer.preset", { count: minutes })}
             accessibilityHint={title}
+            isStretched={!isLargeText}
             onPress={() => onSelect(getCycleChanges(minutes))}
           />
         ))}
